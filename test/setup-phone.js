@@ -1,0 +1,10 @@
+// The mocks that the native libraries ship for Jest.
+
+import "react-native-gesture-handler/jestSetup";
+
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/src/mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
