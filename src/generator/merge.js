@@ -1,0 +1,63 @@
+// Decides which shapes are one class: those that would get the same name and
+// are a repeated shape.
+
+import { className } from "./naming/identifiers.js";
+import { isCollection, kindsOf, OBJECT, survivor } from "./shapes.js";
+import { uniteIfAlike } from "./union.js";
+import { BATCH } from "../text/slices.js";
+
+export const MAX_CLASSES = 500;
+
+/**
+ * @param {import("./shapes.js").Shape} root
+ * @param {string} rootName In PascalCase.
+ * @returns {Generator<void, { shape: import("./shapes.js").Shape, name: string }[] | null>}
+ *   The classes in document order, or null as soon as there are too many.
+ */
+export function* mergeShapes(root, rootName) {
+  const visited = new Set();
+  const namesakes = new Map();
+  let classes = [];
+  let steps = 0;
+
+  function* place(shape, name) {
+    const known = (namesakes.get(name) ?? []).map(survivor);
+    if (known.includes(survivor(shape))) return;
+    for (const candidate of known) {
+      if (yield* uniteIfAlike(candidate, shape)) return;
+      if (++steps % BATCH === 0) yield;
+    }
+    namesakes.set(name, [...known, shape]);
+    if (classes.push({ shape, name }) > MAX_CLASSES) dropMerged();
+  }
+
+  // Merging two parents can make one class of two that were placed apart.
+  function dropMerged() {
+    const names = new Map(classes.map((c) => [survivor(c.shape), c.name]));
+    classes = Array.from(names, ([shape, name]) => ({ shape, name }));
+  }
+
+  function* visit(shape, name) {
+    visited.add(shape);
+    yield* place(shape, name);
+    for (const key of shape.slots.keys()) {
+      if (classes.length > MAX_CLASSES) return;
+      const slot = shape.slots.get(key);
+      const child = innermostShape(slot);
+      if (child && !visited.has(child)) {
+        yield* visit(child, className(key, isCollection(slot)));
+      }
+      if (++steps % BATCH === 0) yield;
+    }
+  }
+
+  yield* visit(root, rootName);
+  dropMerged();
+  if (classes.length > MAX_CLASSES) return null;
+  return classes.sort((a, b) => a.shape.offset - b.shape.offset);
+}
+
+function innermostShape(slot) {
+  if (isCollection(slot)) return innermostShape(slot.item);
+  return kindsOf(slot.seen) === OBJECT ? slot.shape : null;
+}

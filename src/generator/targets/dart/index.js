@@ -1,0 +1,185 @@
+// Dart standard classes: one file with no imports, for Dart 3.0 and later.
+
+import { JSON_MAP, read, write } from "./conversions.js";
+import { call, ifNotNull, labelled, layOut, PAGE_WIDTH } from "./layout.js";
+import {
+  dartFileName,
+  fieldComment,
+  holdsNull,
+  MAX_PARAMETERS,
+  readingOfList,
+  typeName,
+} from "./types.js";
+import { quote, RESERVED_WORDS, TYPE_NAMES } from "./words.js";
+import { listNote } from "../common.js";
+
+// No more fields than this can share one line.
+const MAX_FIELDS_IN_LINE = 8;
+
+/** @type {import("../../languages.js").Target} */
+export const dart = {
+  fileName: dartFileName,
+  vocabulary: () => ({
+    isTypeName: (name) => TYPE_NAMES.has(name),
+    reservedWords: RESERVED_WORDS,
+    reservedSuffix: "$",
+  }),
+  *print(model, unit, options) {
+    const { classes } = model;
+    const style = { classes, unit, options };
+    yield* listNote(model, readingOfList);
+    for (const each of classes) {
+      if (each !== classes[0]) yield "";
+      const isWide = each.fields.length > MAX_PARAMETERS;
+      yield* (isWide ? printWideClass : printClass)(each, style);
+    }
+  },
+};
+
+function* printClass({ name, fields }, style) {
+  const { unit, options } = style;
+  const inner = unit + unit;
+  const members = [];
+  for (const field of fields) {
+    members.push(toMember(field, style));
+    yield;
+  }
+
+  function* printList(opening, closing, toItem) {
+    if (members.length <= MAX_FIELDS_IN_LINE) {
+      const items = members.map((member) =>
+        layOut(toItem(member), "", unit, ""),
+      );
+      const line = unit + opening + items.join(", ") + closing;
+      if (line.length <= PAGE_WIDTH) return yield line;
+    }
+    yield unit + opening;
+    for (const member of members)
+      yield layOut(toItem(member), inner, unit, ",");
+    yield unit + closing;
+  }
+
+  yield `class ${name} {`;
+  const constructor = options.immutable ? `const ${name}` : name;
+  if (members.length === 0) yield `${unit}${constructor}();`;
+  else yield* printList(`${constructor}({`, "});", toParameter);
+  yield "";
+  yield* printFromJson(name, members, style);
+  yield "";
+  for (const member of members) yield toDeclaration(member, style);
+  if (members.length > 0) yield "";
+  yield* printList(`${JSON_MAP} toJson() => {`, "};", toEntry);
+  yield "}";
+}
+
+function* printFromJson(name, members, { classes, unit }) {
+  const signature = `factory ${name}.fromJson(${JSON_MAP} json) =>`;
+  const toArgument = (member) =>
+    labelled(
+      member.name + ":",
+      read(member.type, "json[" + member.key + "]", member, classes),
+    );
+
+  let head = signature;
+  if (members.length <= MAX_FIELDS_IN_LINE) {
+    const body = call(name, ...members.map(toArgument));
+    const whole = layOut(labelled(signature, body), unit, unit, ";");
+    const fits = whole.split("\n").every((line) => line.length <= PAGE_WIDTH);
+    if (fits && whole.includes(body.flat)) return yield whole;
+  }
+  if (unit.length + signature.length > PAGE_WIDTH) {
+    yield `${unit}factory ${name}.fromJson(`;
+    yield `${unit}${unit}${JSON_MAP} json,`;
+    head = ") =>";
+  }
+  if (members.length === 0) {
+    return yield layOut(labelled(head, `${name}()`), unit, unit, ";");
+  }
+
+  const opening = layOut(labelled(head, `${name}(`), unit, unit, "");
+  const indent = opening.includes("\n") ? unit.repeat(3) : unit;
+  const inner = indent + unit;
+  yield opening;
+  for (const member of members)
+    yield layOut(toArgument(member), inner, unit, ",");
+  yield `${indent});`;
+}
+
+/** Typed accessors over the JSON map, for more fields than a constructor can take. */
+function* printWideClass({ name, fields }, style) {
+  const { classes, unit, options } = style;
+  const member = (label, body) =>
+    layOut(labelled(label, body), unit, unit, ";");
+
+  yield "// More fields than a Dart constructor can take: each one is read from the";
+  yield "// JSON map when it is asked for.";
+  yield `class ${name} {`;
+  yield `${unit}${options.immutable ? "const " : ""}${name}(this._json);`;
+  yield "";
+  yield member(
+    `factory ${name}.fromJson(${JSON_MAP} json) =>`,
+    `${name}({...json})`,
+  );
+  yield "";
+  yield `${unit}final ${JSON_MAP} _json;`;
+  yield "";
+  for (const field of fields) {
+    const each = toMember(field, style);
+    const place = "_json[" + each.key + "]";
+    yield member(
+      each.typeName + " get " + each.name + " =>",
+      read(each.type, place, each, classes),
+    );
+    if (options.immutable) continue;
+    yield member(
+      `set ${each.name}(${each.typeName} value) =>`,
+      labelled(`${place} =`, write(each.type, "value", each.nullable)),
+    );
+  }
+  yield "";
+  yield `${unit}${JSON_MAP} toJson() => {..._json};`;
+  yield "}";
+}
+
+/** A field as these options have it. */
+function toMember(field, { classes, options }) {
+  const nullable = holdsNull(field, options);
+  const type = options.nullable ? field.type : withoutNullItems(field.type);
+  return {
+    name: field.name,
+    key: quote(field.key),
+    type,
+    typeName: typeName(type, nullable, classes),
+    nullable,
+    fallsBack: !options.nullable && !nullable,
+  };
+}
+
+function withoutNullItems(type) {
+  if (!type.item) return type;
+  const item = withoutNullItems(type.item);
+  return {
+    ...type,
+    item: { ...item, nullable: false, fallsBack: item.nullable },
+  };
+}
+
+function toParameter({ name, nullable }) {
+  return (nullable ? "this." : "required this.") + name;
+}
+
+function toDeclaration(member, { unit, options }) {
+  const start = unit + (options.immutable ? "final " : "") + member.typeName;
+  const fits = start.length + member.name.length + 2 <= PAGE_WIDTH;
+  const declaration = start + (fits ? " " : `\n${unit}`) + member.name + ";";
+  const comment = fieldComment(member);
+  return comment === "" || declaration.length + comment.length <= PAGE_WIDTH
+    ? declaration + comment
+    : `${unit}${comment.trim()}\n${declaration}`;
+}
+
+function toEntry({ name, key, type, nullable }) {
+  const entry = labelled(key + ":", write(type, name, nullable));
+  // A key that was missing but never null is left out again.
+  return nullable && !type.nullable ? ifNotNull(name, entry) : entry;
+}
