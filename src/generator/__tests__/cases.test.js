@@ -75,6 +75,14 @@ describe("refusals", () => {
     ).toContain(`at most ${count} fields`);
   });
 
+  test("Kotlin refuses more defaults than a JVM method can hold", async () => {
+    const json = objectOf(4800, (i) => [`k${i}`, "a"]);
+    const options = { nullable: false };
+    expect(await refusalOf({ json, language: "kotlin", options })).toContain(
+      "with nullable fields off",
+    );
+  });
+
   test("Kotlin refuses a key that no class file can hold", async () => {
     const json = JSON.stringify({ ["名".repeat(22000)]: 1 });
     expect(await refusalOf({ json, language: "kotlin" })).toContain(

@@ -32,6 +32,7 @@ const KINDS = {
 };
 
 const JVM_PARAMETER_SLOTS = 255;
+const JVM_METHOD_BYTES = 65000;
 
 // A class file holds 65,535 constants, and a property takes up to six. A
 // constant holds 65,535 bytes, and a character takes up to three.
@@ -50,9 +51,16 @@ export const kotlin = {
   }),
   refusal({ classes }, options) {
     const isTooLong = ({ key }) => key.length > MAX_KEY_LENGTH;
-    return classes.some(({ fields }) => fields.some(isTooLong))
-      ? `Structure too large: a Kotlin key can have at most ${MAX_KEY_LENGTH} characters`
-      : kotlinPackageError(options.kotlinPackage);
+    if (classes.some(({ fields }) => fields.some(isTooLong))) {
+      return `Structure too large: a Kotlin key can have at most ${MAX_KEY_LENGTH} characters`;
+    }
+    if (
+      !options.nullable &&
+      !classes.every((each) => defaultsFit(each, classes))
+    ) {
+      return "Structure too large for Kotlin with nullable fields off";
+    }
+    return kotlinPackageError(options.kotlinPackage);
   },
   *print(model, unit, options) {
     const { classes } = model;
@@ -140,6 +148,17 @@ function fitsConstructor(fields, options) {
     !holdsNull(field, options);
   const parameters = fields.length + fields.filter(takesTwo).length;
   return 2 + parameters + Math.ceil(fields.length / 32) <= JVM_PARAMETER_SLOTS;
+}
+
+/** All defaults compile into one method, and `Foo()` pushes a value for each of Foo's parameters. */
+function defaultsFit({ fields }, classes) {
+  const bytesOf = ({ kind, ref }) =>
+    kind === "object"
+      ? 16 + 2 * Math.min(classes[ref].fields.length, JVM_PARAMETER_SLOTS)
+      : 16;
+  return (
+    fields.reduce((sum, { type }) => sum + bytesOf(type), 0) <= JVM_METHOD_BYTES
+  );
 }
 
 /** `var isFoo` and `var foo` both compile to `setFoo`. */
