@@ -252,6 +252,17 @@ export const generatorCases = [
     freezed: ["int copyWith$,", "int hashCode$,"],
   },
   {
+    name: "keys named like what Freezed generates",
+    json: '{"call":1,"freezed":1,"use_result":1,"root_patterns":{},"t_result":{}}',
+    freezed: [
+      "int call$,",
+      "int freezed$,",
+      "int useResult$,",
+      "class RootPatternsModel ",
+      "class TResultModel ",
+    ],
+  },
+  {
     name: "a list of strings",
     json: '{"sides":["rice","beans"]}',
     dart: ["List<String> sides;", ".map((e) => e as String)"],

@@ -48,9 +48,9 @@ export function printModel(model, request) {
 /** @returns {string | null} What is wrong with a root class name. */
 export function rootNameError(name) {
   if (name === "") return "Enter a class name";
-  if (!/^[A-Za-z]/.test(name)) return "Start with a letter (A–Z)";
-  if (!/^\w+$/.test(name)) return "Use only A–Z, digits and _";
-  return name.length > 50 ? "Use at most 50 characters" : null;
+  if (!/^[A-Za-z]/.test(name)) return "Start with A–Z";
+  if (!/^\w+$/.test(name)) return "Only A–Z, 0–9, _";
+  return name.length > 50 ? "Max 50 characters" : null;
 }
 
 function* readAndPrint(request) {

@@ -16,6 +16,8 @@ import { typescript } from "./targets/typescript.js";
 /**
  * @typedef {object} Target
  * @property {(rootName: string) => string} fileName
+ * @property {(fileName: string) => string} [fileNote] Shown under the file name.
+ * @property {Set<string>} keywords The keywords that it prints, for highlighting.
  * @property {(options: GenOptions) => import("./naming/assign.js").Vocabulary} vocabulary
  * @property {number} [maxFields] A class with more would not compile.
  * @property {(model: object, options: GenOptions) => string | null} [refusal] Any other reason that it cannot print this.

@@ -83,6 +83,14 @@ describe("refusals", () => {
     );
   });
 
+  test("Freezed refuses half a surrogate pair in a key, but not a whole one", async () => {
+    const language = "freezed";
+    expect(await refusalOf({ json: '{"a\\ud800":1}', language })).toContain(
+      "surrogate",
+    );
+    expect((await generateModel({ json: '{"😀":1}', language })).ok).toBe(true);
+  });
+
   test("Kotlin refuses a key that no class file can hold", async () => {
     const json = JSON.stringify({ ["名".repeat(22000)]: 1 });
     expect(await refusalOf({ json, language: "kotlin" })).toContain(

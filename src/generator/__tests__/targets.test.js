@@ -95,6 +95,13 @@ abstract class Order with _$Order {
 `);
 });
 
+test("unfreezed defaults reach an object inside an absent one", async () => {
+  const options = { nullable: false, immutable: false };
+  expect(await print("freezed", '[{"a":{"b":{}}},{}]', options)).toContain(
+    "@JsonKey(readValue: _orEmpty) required B b,",
+  );
+});
+
 test("TypeScript prints a whole file, with no readonly at first", async () => {
   expect(await print("typescript", ORDER)).toBe(`export interface Order {
   id: number;

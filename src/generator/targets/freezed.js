@@ -12,30 +12,41 @@ import {
   readingOfList,
   typeName,
 } from "./dart/types.js";
-import { quote, RESERVED_WORDS, TYPE_NAMES } from "./dart/words.js";
-import { canBeAbsent, innermost } from "../model.js";
+import {
+  HIGHLIGHTED,
+  quote,
+  RESERVED_WORDS,
+  TYPE_NAMES,
+} from "./dart/words.js";
+import { innermost } from "../model.js";
 import { snakeName } from "../naming/identifiers.js";
 
 const WORDS = new Set([
   ...RESERVED_WORDS,
-  ...wordSet("copyWith identical override pragma"),
+  ...wordSet("call copyWith freezed identical override pragma useResult"),
 ]);
 
 // What freezed_annotation exports and the generated parts rely on.
 const IMPORTED_TYPES = wordSet(`
   Assert DeepCollectionEquality Default EqualUnmodifiableListView
   EqualUnmodifiableMapView EqualUnmodifiableSetView Freezed Implements
-  JsonConverter JsonEnum JsonKey JsonSerializable JsonValue With
+  JsonConverter JsonEnum JsonKey JsonSerializable JsonValue TResult With
 `);
 
 // Freezed derives such names from other classes: `_$RootFromJson`.
-const DERIVED_NAME = /.(?:FromJson|ToJson|CopyWith|CopyWithImpl)$/;
+const DERIVED_NAME = /.(?:FromJson|ToJson|CopyWith|CopyWithImpl|Patterns)$/;
+
+const LONE_SURROGATE =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
 
 const OR_EMPTY = "_orEmpty";
 
 /** @type {import("../languages.js").Target} */
 export const freezed = {
+  // Not root.freezed.dart: Freezed writes that file, and build_runner deletes a source so named.
   fileName: dartFileName,
+  fileNote: (fileName) => `${fileName.replace(/dart$/, "freezed.dart")} source`,
+  keywords: HIGHLIGHTED,
   maxFields: MAX_PARAMETERS,
   vocabulary: () => ({
     isTypeName: (name) =>
@@ -45,6 +56,13 @@ export const freezed = {
     reservedWords: WORDS,
     reservedSuffix: "$",
   }),
+  // json_serializable would write such a key as U+FFFD, and then not find it.
+  refusal: ({ classes }) =>
+    classes.some(({ fields }) =>
+      fields.some(({ key }) => LONE_SURROGATE.test(key)),
+    )
+      ? "Freezed cannot read a key with half of a surrogate pair"
+      : null,
   *print(model, unit, options) {
     const { classes } = model;
     const file = snakeName(classes[0].name);
@@ -133,9 +151,9 @@ function defaultValue(type, classes, options) {
 /** An unfreezed object has no constant to default to, so an absent one is read from `{}`. */
 function readsOrEmpty(field, options) {
   return (
+    !options.nullable &&
     !options.immutable &&
     field.type.kind === "object" &&
-    canBeAbsent(field) &&
     !holdsNull(field, options)
   );
 }

@@ -42,6 +42,7 @@ const MAX_KEY_LENGTH = 20000;
 /** @type {import("../languages.js").Target} */
 export const kotlin = {
   fileName: (rootName) => `${rootName}.kt`,
+  keywords: wordSet("class data false import null package val var"),
   maxFields: MAX_FIELDS,
   vocabulary: (options) => ({
     isTypeName: (name) => TYPE_NAMES.has(name),

@@ -26,6 +26,7 @@ const SCALARS = {
 /** @type {import("../languages.js").Target} */
 export const typescript = {
   fileName: (rootName) => `${kebabName(rootName)}.ts`,
+  keywords: wordSet("export interface null readonly"),
   vocabulary: () => ({ isTypeName: (name) => TYPE_NAMES.has(name) }),
   *print(model, unit, options) {
     const { classes } = model;

@@ -10,7 +10,7 @@ import {
   readingOfList,
   typeName,
 } from "./types.js";
-import { quote, RESERVED_WORDS, TYPE_NAMES } from "./words.js";
+import { HIGHLIGHTED, quote, RESERVED_WORDS, TYPE_NAMES } from "./words.js";
 import { listNote } from "../common.js";
 
 // No more fields than this can share one line.
@@ -19,6 +19,7 @@ const MAX_FIELDS_IN_LINE = 8;
 /** @type {import("../../languages.js").Target} */
 export const dart = {
   fileName: dartFileName,
+  keywords: HIGHLIGHTED,
   vocabulary: () => ({
     isTypeName: (name) => TYPE_NAMES.has(name),
     reservedWords: RESERVED_WORDS,

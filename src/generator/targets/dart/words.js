@@ -4,6 +4,11 @@ import { createQuoter, wordSet } from "../common.js";
 
 export const quote = createQuoter("'", "$");
 
+export const HIGHLIGHTED = wordSet(`
+  abstract as class const factory false final get if import null part required
+  set this with
+`);
+
 // `await` and `yield` can name a field, but no async function could read it.
 export const RESERVED_WORDS = wordSet(`
   assert await break case catch class const continue default do else enum
