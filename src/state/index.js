@@ -1,0 +1,74 @@
+import { keepDraftSaved } from "./draft-saver.js";
+import { createEditor } from "./editor.js";
+import { createHistory } from "./history.js";
+import { createOutput } from "./output.js";
+import { createSettings } from "./settings.js";
+import { createSnippets } from "./snippets.js";
+import { createToasts } from "./toasts.js";
+import { createTransfer } from "./transfer.js";
+import { createStorage } from "../storage/index.js";
+
+/**
+ * @typedef {{ name: string, uri: string }} PickedFile
+ *
+ * @typedef {object} Services All that the app needs from the device it runs on.
+ * @property {import("../storage/index.js").KeyValueStore} keyValue
+ * @property {(count: number) => Uint8Array} randomBytes
+ * @property {{ read(): Promise<string>, write(text: string): Promise<boolean> }} clipboard
+ * @property {{ pick(): Promise<PickedFile | null> }} picker
+ * @property {{ sizeOf(file: PickedFile): number, readBytes(file: PickedFile): Promise<Uint8Array>, writeTemporary(name: string, text: string): Promise<string>, deleteTemporary(): Promise<void> }} files
+ * @property {{ isAvailable(): Promise<boolean>, share(uri: string, name: string): Promise<void> }} sharing
+ */
+
+/**
+ * Builds the app's stores. Each is a zustand store with its actions beside it.
+ *
+ * @param {Services} services
+ */
+export function createStores(services) {
+  const storage = createStorage(services);
+  const toasts = createToasts();
+  const editor = createEditor({ toasts });
+  const settings = createSettings({ storage, editor, toasts });
+  const history = createHistory({ storage, settings, editor, toasts });
+  const snippets = createSnippets({ storage, editor, toasts });
+  const output = createOutput({ editor, history, settings, toasts });
+  const transfer = createTransfer({ services, editor, toasts });
+  let launching;
+  let flushDraft;
+
+  async function restore() {
+    // A file that stays is deleted at the launch after this one.
+    services.files.deleteTemporary().catch(() => {});
+    try {
+      const saved = await storage.load();
+      if (saved.draft.value) editor.load(saved.draft.value);
+      settings.restore(saved.settings.value);
+      history.show(saved.unreadableEntries);
+      snippets.show(saved.unreadableSnippets);
+      const lost = ["draft", "settings"].filter(
+        (name) => saved[name].isUnreadable,
+      );
+      if (lost.length > 0)
+        toasts.showError(`Could not read the saved ${lost.join(" and ")}`);
+    } catch {
+      toasts.showError(
+        "Could not read saved data. Restart the app to try again.",
+      );
+    }
+    flushDraft = keepDraftSaved({ editor, storage, toasts });
+  }
+
+  return {
+    toasts,
+    editor,
+    settings,
+    history,
+    snippets,
+    output,
+    transfer,
+    /** Restores what was stored, once. It never rejects. */
+    launch: () => (launching ??= restore()),
+    saveDraftNow: () => flushDraft?.(),
+  };
+}
