@@ -7,7 +7,12 @@ const transformIgnorePatterns = [
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/src/(screens|device)/**/*.test.js"],
+  testMatch: ["<rootDir>/src/screens/**/*.test.js"],
+  // Metro follows this package's "react-native" field to its source, whose worklets Babel can find.
+  moduleNameMapper: {
+    "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+      "react-native-gesture-handler/src/components/$1",
+  },
   setupFiles: ["<rootDir>/test/setup-phone.js"],
   transformIgnorePatterns,
 });
@@ -19,7 +24,7 @@ module.exports = {
     {
       displayName: "node",
       testMatch: ["<rootDir>/(src|plugins)/**/*.test.js"],
-      testPathIgnorePatterns: ["/src/(screens|device)/"],
+      testPathIgnorePatterns: ["/src/screens/"],
       transformIgnorePatterns,
     },
     onPhone("ios"),

@@ -86,14 +86,15 @@ function inString(text, quote, fault) {
       offset: fault,
     };
   }
-  return { message: 'Unclosed string: add "', offset: quote };
+  return { message: "Unclosed string", offset: quote };
 }
 
 /** Text that is wrong wherever it stands. */
 function neverJson(ahead) {
   if (/^(?:\/[/*]|#)/.test(ahead)) return "Comments are not allowed";
-  if (/^['`]/.test(ahead)) return 'Single quotes: use "';
-  if (/^[\u2018-\u201f«»]/.test(ahead)) return 'Curly quotes: use "';
+  if (/^['`]/.test(ahead)) return "Single quotes: use double quotes";
+  if (/^[\u2018-\u201f«»]/.test(ahead))
+    return "Curly quotes: use plain double quotes";
   if (ahead[0] === "\xa0") return "Non-breaking space: use a plain one";
   if (INVISIBLE.test(ahead)) {
     return `Invisible space or character (U+${hex(ahead)}): delete it`;
@@ -132,7 +133,7 @@ function outOfPlace(ahead, before, expects, closer) {
 function badKey(ahead) {
   return ahead.startsWith('\\"')
     ? "Escaped quote outside a string: remove the \\"
-    : 'Unquoted key: wrap it in "';
+    : "Unquoted key: add double quotes";
 }
 
 function badValue(ahead) {
@@ -144,7 +145,7 @@ function badValue(ahead) {
   if (/^[\d.+-]/.test(ahead)) return "Bad number";
   if (/^[,\]}]/.test(ahead)) return "Missing value";
   if (ahead[0] === "<") return "HTML or XML, not JSON";
-  if (/^[a-z]/i.test(ahead)) return 'Unquoted text: wrap it in "';
+  if (/^[a-z]/i.test(ahead)) return "Unquoted text: add double quotes";
   return unexpected(ahead);
 }
 

@@ -1,0 +1,2 @@
+export { RecoveryScreen as ErrorBoundary } from "../screens/shell/RecoveryScreen.js";
+export { RootLayout as default } from "../screens/shell/RootLayout.js";

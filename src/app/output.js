@@ -1,0 +1,1 @@
+export { OutputScreen as default } from "../screens/output/OutputScreen.js";
