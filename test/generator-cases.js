@@ -424,6 +424,17 @@ export const generatorCases = [
     dart: ["double balance;", "double rate;", "double mass;"],
   },
   {
+    name: "the odd one out in a long run of numbers",
+    json: `{${Object.entries({ a: ["1", "2.5"], b: ["1", "1e2"], c: ["1", "2147483648"], d: ["0.5", "9007199254740994"], e: ["1", "null"] }).map(([key, [usual, odd]]) => `"${key}":[${`${usual}, `.repeat(700)}${odd},${usual}]`)}}`,
+    dart: [
+      "List<double> a;",
+      "List<double> b;",
+      "List<double> d; // precision",
+      "List<int?> e;",
+    ],
+    kotlin: ["val c: List<Long>"],
+  },
+  {
     name: "the deepest nesting",
     json: `{"cells":${"[null,".repeat(30)}{"on":true}${"]".repeat(30)}}`,
     classes: ["Root", "Cell"],

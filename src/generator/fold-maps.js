@@ -49,10 +49,10 @@ function* isKeyedByIds({ slots }) {
   let pattern;
   let seen = 0;
   let steps = 0;
-  for (const key of slots.keys()) {
-    pattern ??= ID_PATTERNS.find((candidate) => candidate.test(key));
-    seen |= slots.get(key).seen;
-    if (!pattern?.test(key) || isMixed(seen)) return false;
+  for (const slot of slots.values()) {
+    pattern ??= ID_PATTERNS.find((candidate) => candidate.test(slot.key));
+    seen |= slot.seen;
+    if (!pattern?.test(slot.key) || isMixed(seen)) return false;
     if (++steps % BATCH === 0) yield;
   }
   return true;

@@ -38,6 +38,7 @@ export function* inferShapes(text) {
   let topLevelValues = 0;
 
   const result = yield* scan(text, {
+    skipsRuns: true,
     open(isObject, start) {
       if (depth === 1) topLevelValues++;
       outerSlots[depth] = slot;
@@ -59,7 +60,7 @@ export function* inferShapes(text) {
       let key = text.slice(start + 1, end - 1);
       if (key.includes("\\")) key = JSON.parse(text.slice(start, end));
       slot = shape.slots.get(key);
-      if (slot === undefined) shape.slots.set(key, (slot = createSlot()));
+      if (slot === undefined) shape.slots.set(key, (slot = createSlot(key)));
       if (slot.lastObject !== shape.count) {
         slot.lastObject = shape.count;
         slot.present++;

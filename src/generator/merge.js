@@ -40,12 +40,12 @@ export function* mergeShapes(root, rootName) {
   function* visit(shape, name) {
     visited.add(shape);
     yield* place(shape, name);
-    for (const key of shape.slots.keys()) {
+    for (const slot of shape.slots.values()) {
       if (classes.length > MAX_CLASSES) return;
-      const slot = shape.slots.get(key);
-      const child = innermostShape(slot);
+
+      const child = (slot.shape || slot.item) && innermostShape(slot);
       if (child && !visited.has(child)) {
-        yield* visit(child, className(key, isCollection(slot)));
+        yield* visit(child, className(slot.key, isCollection(slot)));
       }
       if (++steps % BATCH === 0) yield;
     }

@@ -64,11 +64,10 @@ export function* buildClasses(merged) {
   let steps = 0;
   for (const { shape, name } of merged) {
     const fields = [];
-    for (const key of shape.slots.keys()) {
-      const slot = shape.slots.get(key);
+    for (const slot of shape.slots.values()) {
       fields.push({
-        key,
-        name: propertyName(key),
+        key: slot.key,
+        name: propertyName(slot.key),
         type: typeOf(slot),
         optional: slot.present < shape.count,
         recursive: false,

@@ -18,6 +18,7 @@ export const BEYOND_64_BITS = 1024;
 
 /**
  * @typedef {object} Slot
+ * @property {string} key Empty for the items of a list or a map.
  * @property {number} seen The flags above, for every value at this path.
  * @property {Slot | null} item The items of its lists, or the values of its maps.
  * @property {Shape | null} shape
@@ -34,8 +35,8 @@ export const BEYOND_64_BITS = 1024;
  */
 
 /** @returns {Slot} */
-export function createSlot() {
-  return { seen: 0, item: null, shape: null, present: 0, lastObject: 0 };
+export function createSlot(key = "") {
+  return { key, seen: 0, item: null, shape: null, present: 0, lastObject: 0 };
 }
 
 /** @returns {Shape} */

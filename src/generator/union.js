@@ -52,15 +52,16 @@ function* unitePending(union) {
     other.mergedInto = shape;
     shape.count += other.count;
     shape.offset = Math.min(shape.offset, other.offset);
-    for (const key of other.slots.keys()) {
-      addKey(shape, key, other.slots.get(key), union);
+    for (const slot of other.slots.values()) {
+      addKey(shape, slot, union);
       if (++union.steps % BATCH === 0) yield;
     }
   }
   return true;
 }
 
-function addKey(shape, key, other, union) {
+function addKey(shape, other, union) {
+  const { key } = other;
   const slot = shape.slots.get(key);
   if (slot) return addSlot(slot, other, union);
   shape.slots.set(key, other);
@@ -91,8 +92,9 @@ function* areAlike(a, b, union) {
   const fewer = a.slots.size <= b.slots.size ? a.slots : b.slots;
   const more = fewer === a.slots ? b.slots : a.slots;
   if (fewer.size * 2 < more.size) return false;
-  for (const key of fewer.keys()) {
-    if (!more.has(key) || conflict(fewer.get(key), more.get(key))) return false;
+  for (const slot of fewer.values()) {
+    const namesake = more.get(slot.key);
+    if (!namesake || conflict(slot, namesake)) return false;
     if (++union.steps % BATCH === 0) yield;
   }
   return true;

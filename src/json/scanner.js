@@ -8,10 +8,17 @@
 import { diagnose } from "./diagnose.js";
 import * as grammar from "./grammar.js";
 import { MAX_BYTES, MAX_DEPTH, TOO_LARGE } from "./limits.js";
+import { endOfRun } from "./run.js";
 import { createStringReader, UNFINISHED } from "./string-reader.js";
 import { exceedsBytes } from "../text/unicode.js";
 
 const CHARACTERS_PER_STEP = 8192;
+
+// The items after a number that add nothing to its type: short integers, and
+// after a fraction, fractions too. One native call checks hundreds of them.
+const INTEGER_RUN = /(?:,[ \t\r\n]*-?(?:[1-9]\d{0,8}|0)(?![\d.eE])){0,512}/y;
+const FRACTION_RUN =
+  /(?:,[ \t\r\n]*-?(?:[1-9]\d{0,14}|0)(?:\.\d+|)(?![\d.eE])){0,512}/y;
 
 /**
  * @typedef {object} Visitor Offsets span a token, quotes included.
@@ -19,13 +26,20 @@ const CHARACTERS_PER_STEP = 8192;
  * @property {(isObject: boolean) => void} close
  * @property {(start: number, end: number) => void} key
  * @property {(type: ScalarType, start: number, end: number) => void} scalar
+ * @property {boolean} [skipsRuns] In a nested array, it need not hear of numbers that add nothing to the type of the one before.
  */
 
 /** @typedef {"string" | "integer" | "fraction" | "boolean" | "null"} ScalarType */
 /** @typedef {{ message: string, line?: number, col?: number, offset?: number }} JsonError */
 
 const ignore = () => {};
-const NO_VISITOR = { open: ignore, close: ignore, key: ignore, scalar: ignore };
+const NO_VISITOR = {
+  open: ignore,
+  close: ignore,
+  key: ignore,
+  scalar: ignore,
+  skipsRuns: true,
+};
 
 /**
  * @param {string} text
@@ -51,7 +65,7 @@ export function* scan(text, visitor = NO_VISITOR) {
 }
 
 /** Advances the cursor a few thousand characters. False leaves it at the token at fault. */
-function step(text, cursor, { open, close, key, scalar }) {
+function step(text, cursor, { open, close, key, scalar, skipsRuns }) {
   const { VALUE, FIRST_ITEM, ITEM, FIRST_KEY, KEY, COLON, SEPARATOR, END } =
     grammar;
   const { brackets, readString } = cursor;
@@ -144,7 +158,12 @@ function step(text, cursor, { open, close, key, scalar }) {
 
       default:
         if (expects > ITEM) break tokens;
-        end = readNumber(text, offset, code, scalar);
+        end = readNumber(
+          text,
+          offset,
+          scalar,
+          skipsRuns && !inObject && brackets.length > 1,
+        );
         if (end === -1) break tokens;
         expects = afterValue;
     }
@@ -160,9 +179,9 @@ function isInObject(text, brackets) {
   return brackets.length > 0 && text[brackets[brackets.length - 1]] === "{";
 }
 
-/** Reports the number at `start`, whose first character is `first`. Returns its end, or -1. */
-function readNumber(text, start, first, scalar) {
-  const digits = first === 0x2d /* - */ ? start + 1 : start;
+/** Reports the number at `start`. Returns its end, or the end of its run; or -1. */
+function readNumber(text, start, scalar, skipsRun) {
+  const digits = text[start] === "-" ? start + 1 : start;
   let end = skipDigits(text, digits);
   if (end === -1 || (end > digits + 1 && text[digits] === "0")) return -1;
 
@@ -181,7 +200,8 @@ function readNumber(text, start, first, scalar) {
     if (end === -1) return -1;
   }
   scalar(type, start, end);
-  return end;
+  if (!skipsRun || code !== 0x2c /* , */) return end;
+  return endOfRun(type === "integer" ? INTEGER_RUN : FRACTION_RUN, text, end);
 }
 
 /** The end of the digits at `start`, or -1 when there is none. */

@@ -2,13 +2,15 @@
 // interprets, so the long runs are left to native code: `indexOf` finds the
 // closing quote, and one regex call vouches for thousands of characters ahead.
 
+import { endOfRun } from "./run.js";
+
 /** The string is long and not read to its end yet: ask again after a pause. */
 export const UNFINISHED = 0;
 
 // Line feeds are looked for separately, since pretty JSON has one on each line.
 const PLAIN_RUN = /[^\\\x00-\x09\x0b-\x1f]{0,32768}/y;
 const CONTENT_RUN =
-  /(?:[^"\\\x00-\x1f]+|\\["\\/bfnrt]|\\u[0-9a-fA-F]{4}){0,1024}/y;
+  /[^"\\\x00-\x1f]*(?:\\(?:["\\/bfnrt]|u[0-9a-fA-F]{4})[^"\\\x00-\x1f]*){0,1024}/y;
 
 /**
  * @param {string} text
@@ -23,7 +25,7 @@ export function createStringReader(text) {
 
   return (quote) => {
     if (checkedUntil <= quote) {
-      if (plainUntil <= quote) plainUntil = skip(PLAIN_RUN, quote);
+      if (plainUntil <= quote) plainUntil = endOfRun(PLAIN_RUN, text, quote);
       if (lineEnd <= quote) {
         lineEnd = text.indexOf("\n", quote);
         if (lineEnd === -1) lineEnd = text.length;
@@ -36,14 +38,8 @@ export function createStringReader(text) {
     }
 
     const from = checkedUntil;
-    checkedUntil = skip(CONTENT_RUN, from);
+    checkedUntil = endOfRun(CONTENT_RUN, text, from);
     if (text[checkedUntil] === '"') return checkedUntil + 1;
     return checkedUntil === from ? -from : UNFINISHED;
   };
-
-  function skip(run, from) {
-    run.lastIndex = from;
-    run.test(text);
-    return run.lastIndex;
-  }
 }

@@ -12,6 +12,9 @@ const MAX_NAME_LENGTH = 120;
 const WORD =
   /[A-Z]?[a-z\d]+|[A-Z]{2,}s(?![a-z])|[A-Z]+(?![a-z])(?:\d[a-z\d]*)?/g;
 
+const SNAKE_CASE = /^[a-z\d]+(?:_[a-z\d]+)*$/;
+const PLAIN_ASCII = /^[ -&(-~]*$/;
+
 // Without `locale: false` a Turkish phone would write userİd.
 const CASING = { locale: false, mergeAmbiguousCharacters: true, split: words };
 const ITEM_CASING = { ...CASING, split: singularWords };
@@ -47,7 +50,8 @@ function startsWithLetter(name) {
 
 function words(key) {
   const start = key.slice(0, MAX_NAME_LENGTH);
-  return (/^[\w-]*$/.test(start) ? start : toAscii(start)).match(WORD) ?? [];
+  if (SNAKE_CASE.test(start)) return start.split("_");
+  return (PLAIN_ASCII.test(start) ? start : toAscii(start)).match(WORD) ?? [];
 }
 
 function singularWords(key) {

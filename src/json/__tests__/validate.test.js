@@ -16,6 +16,14 @@ describe("agrees with JSON.parse", () => {
   const valid = fc.oneof(
     jsonDocument,
     fc.json({ stringUnit: "binary" }),
+    fc
+      .array(
+        fc.oneof(
+          fc.integer(),
+          fc.nat(999).map((n) => n / 8),
+        ),
+      )
+      .map((numbers) => `[[${numbers}]]`),
     fc.jsonValue().map((value) => JSON.stringify(value, null, "\t")),
   );
 

@@ -4,12 +4,12 @@
 import { findLineStarts } from "../../text/lines.js";
 import { safeCut } from "../../text/unicode.js";
 
-// Estimates of what a phone's input takes with ease.
-const MAX_INPUT_LENGTH = 100 * 1024;
-const MAX_INPUT_LINES = 4000;
+// Beyond these, laying the input out holds the thread for a noticeable time.
+const MAX_INPUT_LENGTH = 32 * 1024;
+const MAX_INPUT_LINES = 2000;
 
 /** Characters on each side of the cursor; even as empty lines they fit an input. */
-const REACH = 1500;
+const REACH = 960;
 
 export function fitsInput(text) {
   return (

@@ -61,6 +61,8 @@ export function ifNotNull(subject, entry) {
  * @param {string} ending Follows it on its last line.
  */
 export function layOut(node, indent, unit, ending) {
+  const line = indent + flat(node) + ending;
+  if (line.length <= PAGE_WIDTH) return line;
   return (
     indent + fit(node, indent, unit, indent.length, ending.length) + ending
   );
