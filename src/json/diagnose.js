@@ -91,6 +91,7 @@ function inString(text, quote, fault) {
 
 /** Text that is wrong wherever it stands. */
 function neverJson(ahead) {
+  if (ahead.startsWith("```")) return "Markdown code fence: delete this line";
   if (/^(?:\/[/*]|#)/.test(ahead)) return "Comments are not allowed";
   if (/^['`]/.test(ahead)) return "Single quotes: use double quotes";
   if (/^[\u2018-\u201f«»]/.test(ahead))

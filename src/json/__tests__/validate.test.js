@@ -117,6 +117,8 @@ test.each([
     `${word} is not JSON`,
   ]),
   ['{"a":1}\n{"a":2}', 2, 1, "JSON Lines"],
+  ["```json\n{}\n```", 1, 1, "Markdown code fence"],
+  ["{}\n```", 2, 1, "Markdown code fence"],
   ["<!doctype html>", 1, 1, "HTML or XML"],
   ["[1, ...]", 1, 5, "Ellipsis"],
   ["\ufeff{a}", 1, 2, "Unquoted key"],
