@@ -21,13 +21,22 @@ export function* mergeShapes(root, rootName) {
   let steps = 0;
 
   function* place(shape, name) {
-    const known = (namesakes.get(name) ?? []).map(survivor);
-    if (known.includes(survivor(shape))) return;
-    for (const candidate of known) {
-      if (yield* uniteIfAlike(candidate, shape)) return;
+    if (!namesakes.has(name)) namesakes.set(name, []);
+    const known = namesakes.get(name);
+    const own = survivor(shape);
+    if (known.some((each) => survivor(each.shape) === own)) return;
+
+    const [firstKey] = own.slots.keys();
+    for (const each of known) {
+      // If the keys of one are all in the other, so is its first: this rules most out at once.
+      const overlaps =
+        each.firstKey === firstKey ||
+        own.slots.has(each.firstKey) ||
+        survivor(each.shape).slots.has(firstKey);
+      if (overlaps && (yield* uniteIfAlike(each.shape, own))) return;
       if (++steps % BATCH === 0) yield;
     }
-    namesakes.set(name, [...known, shape]);
+    known.push({ shape, firstKey });
     if (classes.push({ shape, name }) > MAX_CLASSES) dropMerged();
   }
 
