@@ -4,10 +4,6 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 
 import { browserServices } from "./services.js";
-import { App } from "../src/App.js";
+import { createApp } from "../src/App.js";
 
-function BrowserApp() {
-  return <App services={browserServices} />;
-}
-
-registerRootComponent(BrowserApp);
+registerRootComponent(createApp(browserServices));

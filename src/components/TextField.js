@@ -1,8 +1,10 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform, Pressable, StyleSheet, TextInput, View } from "react-native";
 
 import { Label } from "./Label.js";
 import { colors, fonts, radius, space, textSizes } from "./theme.js";
+
+const FOCUS_DELAY_MS = 150;
 
 /** Input props under which the keyboard types exactly what was pressed. */
 export const VERBATIM = {
@@ -25,9 +27,17 @@ export const THEMED = {
 };
 
 /** A one-line input with its label inside and its error beneath. */
-export function TextField({ label, error, style, ...props }) {
+export function TextField({ label, error, autoFocus, style, ...props }) {
   const input = useRef(null);
   const [isFocused, setFocused] = useState(false);
+
+  // The input's own autoFocus selects no text on iOS, and comes before a dialog's window has focus on Android.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const timer = setTimeout(() => input.current.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <View style={[styles.field, style]}>
       <Pressable

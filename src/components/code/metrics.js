@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { PixelRatio } from "react-native";
 import { useStore } from "zustand";
 
 import { useStores } from "../../state/context.js";
@@ -12,11 +13,10 @@ export function useCodeMetrics() {
   const fontSize = useStore(useStores().settings, (state) => state.fontSize);
   return useMemo(() => {
     const lineHeight = Math.round(fontSize * 1.5);
-    // Some renderers round each glyph's advance to a whole pixel.
-    const charWidth = Math.max(
-      fontSize * ADVANCE,
-      Math.round(fontSize * ADVANCE),
-    );
+    // At most this: Android rounds the font size, then each advance, to whole pixels.
+    const density = PixelRatio.get();
+    const advance = Math.ceil(fontSize * density) * ADVANCE;
+    const charWidth = Math.max(advance, Math.round(advance)) / density;
     return {
       lineHeight,
       charWidth,

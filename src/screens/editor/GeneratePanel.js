@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   row: { flexDirection: "row", alignItems: "flex-start", gap: space.sm },
-  field: { flex: 1 },
-  generate: { minWidth: "48%", minHeight: FIELD_HEIGHT },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  generate: { flexGrow: 1, minHeight: FIELD_HEIGHT },
 });

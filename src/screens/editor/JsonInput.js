@@ -8,15 +8,14 @@ import {
 import { ScrollView, StyleSheet, TextInput, View } from "react-native";
 
 import { Gutter } from "./Gutter.js";
-import { TextProbes } from "./TextProbes.js";
+import { useCursorBottom } from "./use-cursor-bottom.js";
+import { useFollowScroll } from "./use-follow-scroll.js";
 import { useLineTops } from "./use-line-tops.js";
 import { useCodeMetrics } from "../../components/code/metrics.js";
 import { THEMED, VERBATIM } from "../../components/TextField.js";
 import { space } from "../../components/theme.js";
 
-/** The gutter is redrawn each time the text has scrolled this far. */
-const SCROLL_STEP = 400;
-const ROWS_OF_MARGIN = 3;
+const SPARE_ROWS = 3;
 
 /**
  * The text input and its gutter. The input grows with its text and both scroll
@@ -30,17 +29,18 @@ export function JsonInput({
   firstLine,
   faultLine,
   initialCursor,
-  size,
+  paneWidth,
   onChangeText,
   onFocusChange,
 }) {
   const metrics = useCodeMetrics();
   const input = useRef(null);
-  const scroller = useRef(null);
-  const [scrolled, setScrolled] = useState(0);
 
-  // A controlled selection jumps while typing, so it is only passed for the one render after a move.
-  const selection = useRef({ start: 0, end: 0 });
+  // iOS starts with the cursor at the end and reports nothing until it moves.
+  const selection = useRef({ start: text.length, end: text.length });
+  const [cursor, follow] = useState(null);
+
+  // A controlled selection jumps while typing, so it is only passed for a moment after a move.
   const [forcedSelection, forceSelection] = useState();
   useEffect(() => {
     if (!forcedSelection) return undefined;
@@ -51,29 +51,45 @@ export function JsonInput({
   const gutterWidth = metrics.gutterWidth(
     firstLine + text.split("\n").length - 1,
   );
-  const width = Math.floor(size.width - gutterWidth - space.md);
+  const width = Math.floor(paneWidth - gutterWidth - space.md);
   const { tops, probes } = useLineTops(text, width, metrics);
+  const pageHeight = tops.at(-1) + SPARE_ROWS * metrics.lineHeight;
+  const textStyle = { ...metrics.textStyle, width };
+  const { bottom, probe } = useCursorBottom(text, cursor?.end, tops, textStyle);
+  const { scrollProps, from, to } = useFollowScroll({
+    cursor,
+    bottom: bottom && bottom + space.sm,
+    rowHeight: metrics.lineHeight,
+    pageHeight,
+  });
 
-  // The row of a moved cursor: where its line starts, and the height of that line up to it.
-  const [target, reveal] = useState(null);
-  const targetBottom = target?.height && tops[target.line] + target.height;
-  const pageHeight = tops.at(-1) + ROWS_OF_MARGIN * metrics.lineHeight;
-  useEffect(() => {
-    if (!targetBottom) return;
-    const y = Math.max(0, targetBottom - ROWS_OF_MARGIN * metrics.lineHeight);
-    scroller.current.scrollTo({ y, animated: false });
-  }, [targetBottom, pageHeight, metrics]);
+  function select({ nativeEvent }) {
+    const { start, end } = nativeEvent.selection;
+    selection.current = { start, end };
+    follow(
+      start === end && input.current.isFocused() ? selection.current : null,
+    );
+  }
 
   function moveCursor(offset) {
     selection.current = { start: offset, end: offset };
     forceSelection(selection.current);
+    follow(selection.current);
   }
 
   function focusAt(offset) {
     input.current.focus();
     moveCursor(offset);
-    const above = text.slice(0, offset).split("\n");
-    reveal({ line: above.length - 1, lead: `${above.at(-1)}.` });
+  }
+
+  function changeText(changed) {
+    forceSelection(undefined);
+    onChangeText(changed);
+  }
+
+  function blur() {
+    follow(null);
+    onFocusChange(false);
   }
 
   useImperativeHandle(ref, () => ({
@@ -96,42 +112,23 @@ export function JsonInput({
   }
 
   // An input that is taken away sends no blur.
-  const onRemoved = useEffectEvent(() => onFocusChange(false));
+  const onRemoved = useEffectEvent(blur);
   useEffect(() => () => onRemoved(), []);
-
-  function changeText(changed) {
-    forceSelection(undefined);
-    reveal(null);
-    onChangeText(changed);
-  }
 
   return (
     <ScrollView
-      ref={scroller}
       indicatorStyle="white"
       keyboardShouldPersistTaps="always"
-      scrollEventThrottle={32}
-      onScroll={({ nativeEvent }) =>
-        setScrolled(
-          Math.round(nativeEvent.contentOffset.y / SCROLL_STEP) * SCROLL_STEP,
-        )
-      }
       contentContainerStyle={styles.content}
+      {...scrollProps}
     >
       <View onLayout={open} style={styles.page}>
         {probes}
-        {target && !target.height && (
-          <TextProbes
-            key={target.lead}
-            texts={[target.lead]}
-            style={[metrics.textStyle, { width }]}
-            onHeights={([height]) => reveal({ ...target, height })}
-          />
-        )}
+        {probe}
         <Gutter
           tops={tops}
-          from={scrolled - SCROLL_STEP}
-          to={scrolled + size.height + SCROLL_STEP}
+          from={from}
+          to={to}
           firstLine={firstLine}
           faultLine={faultLine}
           width={gutterWidth}
@@ -148,17 +145,15 @@ export function JsonInput({
           value={text}
           selection={forcedSelection}
           onChangeText={changeText}
-          onSelectionChange={({ nativeEvent }) =>
-            (selection.current = nativeEvent.selection)
-          }
+          onSelectionChange={select}
           onFocus={() => onFocusChange(true)}
-          onBlur={() => onFocusChange(false)}
+          onBlur={blur}
           style={[
-            metrics.textStyle,
+            textStyle,
             styles.input,
             {
-              width,
-              marginLeft: gutterWidth,
+              width: gutterWidth + width,
+              paddingLeft: gutterWidth,
               minHeight: pageHeight,
             },
           ]}

@@ -99,7 +99,7 @@ export function JsonPane({ ref, isFocused, onFocusChange }) {
           key={`${replacements} ${excerpt.before} ${excerpt.after}`}
           ref={input}
           text={text}
-          size={size}
+          paneWidth={size.width}
           firstLine={excerpt.firstLine}
           faultLine={validation.line}
           initialCursor={isExcerpt ? offset - excerpt.before : undefined}
