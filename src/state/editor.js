@@ -100,9 +100,13 @@ export function createEditor({ toasts }) {
     load({ ...changes, json });
     if (isBlank(before.json) || before.json === json) return;
 
-    // Whatever was entered since must not be lost to this Undo either.
-    const onUndo = () =>
-      getState().json === json ? load(before) : replace(before, "Restored");
+    const earlier = toasts.find("draft");
+    function onUndo() {
+      // Whatever was entered since must not be lost to this Undo either.
+      if (getState().json !== json) return replace(before, "Restored");
+      load(before);
+      if (earlier) toasts.offerUndo(earlier);
+    }
     toasts.offerUndo({ group: "draft", place: "editor", message, onUndo });
   }
 

@@ -1,12 +1,16 @@
 import { keepDraftSaved } from "./draft-saver.js";
-import { createEditor } from "./editor.js";
+import { createEditor, isBlank, optionsFor } from "./editor.js";
 import { createHistory } from "./history.js";
 import { createOutput } from "./output.js";
 import { createSettings } from "./settings.js";
 import { createSnippets } from "./snippets.js";
 import { createToasts } from "./toasts.js";
 import { createTransfer } from "./transfer.js";
+import { HISTORY_LIMITS } from "../storage/format.js";
 import { createStorage } from "../storage/index.js";
+
+/** While the user's own history limit is unknown, a lower one must not prune. */
+const CAUTIOUS = { historyLimit: Math.max(...HISTORY_LIMITS) };
 
 /**
  * @typedef {{ name: string, uri: string }} PickedFile
@@ -37,21 +41,36 @@ export function createStores(services) {
   let launching;
   let flushDraft;
 
+  async function keepAsSnippet(draft) {
+    if (isBlank(draft.json)) return true;
+    const options = optionsFor(draft, draft.language);
+    const isKept = await snippets.keep("Recovered draft", {
+      ...draft,
+      options,
+    });
+    if (isKept) toasts.inform("An earlier draft was recovered into Snippets");
+    return isKept;
+  }
+
   async function restore() {
     // A file that stays is deleted at the launch after this one.
     services.files.deleteTemporary().catch(() => {});
     try {
       const saved = await storage.load();
       if (saved.draft.value) editor.load(saved.draft.value);
-      settings.restore(saved.settings.value);
+      settings.restore(
+        saved.settings.isUnreadable ? CAUTIOUS : saved.settings.value,
+      );
       history.show(saved.unreadableEntries);
       snippets.show(saved.unreadableSnippets);
+      await storage.draft.recover(keepAsSnippet);
       const lost = ["draft", "settings"].filter(
         (name) => saved[name].isUnreadable,
       );
       if (lost.length > 0)
         toasts.showError(`Could not read the saved ${lost.join(" and ")}`);
     } catch {
+      settings.restore(CAUTIOUS);
       toasts.showError(
         "Could not read saved data. Restart the app to try again.",
       );

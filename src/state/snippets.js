@@ -64,6 +64,16 @@ export function createSnippets({ storage, editor, toasts }) {
         ),
       ),
 
+    /** Saves under `name`, or under a copy's name if that is taken. */
+    keep: (name, source) =>
+      change((snippets) =>
+        add(
+          nameError(name, snippets) ? copyName(name, snippets) : name,
+          source,
+          source.json,
+        ),
+      ),
+
     remove: (id) => change(() => collection.remove(id)),
 
     async open(snippet) {

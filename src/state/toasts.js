@@ -12,12 +12,16 @@ export const SAVE_FAILED = "Couldn't save locally";
 export function createToasts() {
   const store = createStore(() => ({ visible: [] }));
 
+  const find = (group) =>
+    store.getState().visible.find((toast) => toast.group === group);
+
   function remove(group) {
-    const { visible } = store.getState();
-    const toast = visible.find((each) => each.group === group);
+    const toast = find(group);
     if (!toast) return undefined;
     clearTimeout(toast.timer);
-    store.setState({ visible: visible.filter((each) => each !== toast) });
+    store.setState(({ visible }) => ({
+      visible: visible.filter((each) => each !== toast),
+    }));
     return toast;
   }
 
@@ -33,6 +37,8 @@ export function createToasts() {
 
   return {
     ...store,
+    find,
+    inform: (message) => add({ group: "notice", message }, ERROR_MS),
     confirm: (message) =>
       add({ group: "notice", place: "output", message }, NOTICE_MS),
     showError,

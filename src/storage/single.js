@@ -30,6 +30,20 @@ export function createSingle(collection) {
       return { value, isUnreadable: false };
     },
 
+    /**
+     * Hands `keep` each record that a newer one was started beside and that can
+     * be read again, and removes it once it is kept.
+     */
+    async recover(keep) {
+      if (id === null) return;
+      for (const record of collection.list().filter((each) => each.id !== id)) {
+        const json = await collection.readJson(record.id).catch(() => null);
+        if (json !== null && (await keep({ ...record, json }))) {
+          await collection.remove(record.id).catch(() => {});
+        }
+      }
+    },
+
     save: ({ json, ...value }) =>
       inTurn(async () => {
         // Always later than the last, even if the clock was set back.

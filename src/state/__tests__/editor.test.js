@@ -66,6 +66,15 @@ test("an Undo over newer typing can itself be undone", () => {
   expect(state().json).toBe("[2]");
 });
 
+test("a second replacement does not take the first one's Undo away", async () => {
+  app.clipboard.text = "[2]";
+  await app.transfer.paste();
+  app.editor.clear();
+  app.toasts.undo("draft");
+  app.toasts.undo("draft");
+  expect(state().json).toBe(DRAFT);
+});
+
 test("a file with a mark, CRLF and an upper-case extension imports as a clean one", async () => {
   app.picker.offer("DATA.JSON", '\ufeff{\r\n"名":1\r}');
   await finish(app.transfer.importFile());

@@ -156,6 +156,34 @@ test("damage is reported", async () => {
   expect(app.messages()).toEqual(["Could not read the JSON of Users"]);
 });
 
+test("unreadable settings do not lower the history limit", async () => {
+  const keyValue = fixture();
+  keyValue.values.set(Object.keys(formatOne)[0], "?");
+  expect((await launch(keyValue)).settings.getState().historyLimit).toBe(200);
+});
+
+test("a draft that one launch could not read is recovered, once, by the next", async () => {
+  const keyValue = fixture();
+  const unlucky = await launch({
+    ...keyValue,
+    getAllKeys: () => Promise.reject(new Error("Locked")),
+  });
+  unlucky.editor.type("[1]");
+  await wait(1000);
+
+  await launch(keyValue);
+  const app = await launch(keyValue);
+  expect(app.editor.getState().json).toBe("[1]");
+  expect(
+    (await contents(keyValue)).snippets
+      .map(({ name, json }) => [name, json])
+      .sort(),
+  ).toEqual([
+    ["Recovered draft", '{"total":'],
+    ["Users", '[{"id":1}]'],
+  ]);
+});
+
 test("a launch reads no payload but the draft's", async () => {
   const { keyValue } = await launch(fixture());
   const chunks = keyValue.reads.filter((key) => key.split("/").length > 2);
