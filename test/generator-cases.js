@@ -88,7 +88,7 @@ export const generatorCases = [
   {
     name: "empty objects",
     json: '{"extras":{},"slots":[{}]}',
-    dart: ["const Extras();", "=> Slot();", "toJson() => {};"],
+    dart: ["const Extras();", "=> const Slot();", "toJson() => {};"],
     freezed: ["const factory Extras() = _Extras;"],
     typescript: ["export interface Extras {}"],
     kotlin: ["\nclass Extras\n"],

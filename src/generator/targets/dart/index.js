@@ -73,7 +73,7 @@ function* printClass({ name, fields }, style) {
   yield "}";
 }
 
-function* printFromJson(name, members, { classes, unit }) {
+function* printFromJson(name, members, { classes, unit, options }) {
   const signature = `factory ${name}.fromJson(${JSON_MAP} json) =>`;
   const toArgument = (member) =>
     labelled(
@@ -82,7 +82,7 @@ function* printFromJson(name, members, { classes, unit }) {
     );
 
   let head = signature;
-  if (members.length <= MAX_FIELDS_IN_LINE) {
+  if (members.length > 0 && members.length <= MAX_FIELDS_IN_LINE) {
     const body = call(name, ...members.map(toArgument));
     const whole = layOut(labelled(signature, body), unit, unit, ";");
     const fits = whole.split("\n").every((line) => line.length <= PAGE_WIDTH);
@@ -94,7 +94,8 @@ function* printFromJson(name, members, { classes, unit }) {
     head = ") =>";
   }
   if (members.length === 0) {
-    return yield layOut(labelled(head, `${name}()`), unit, unit, ";");
+    const instance = `${options.immutable ? "const " : ""}${name}()`;
+    return yield layOut(labelled(head, instance), unit, unit, ";");
   }
 
   const opening = layOut(labelled(head, `${name}(`), unit, unit, "");
