@@ -117,6 +117,24 @@ for (const [layout, indent, count] of [
   );
 }
 
+scenario(
+  "a large paste from the keyboard goes in at the cursor, past the input",
+  async (app) => {
+    await app.input.pressSequentially("[]");
+    await app.input.press("ArrowLeft");
+    await app.input.evaluate((node) =>
+      node.addEventListener("input", () =>
+        console.error("It reached the input"),
+      ),
+    );
+    await app.writeClipboard(Array(200000).fill('{"a":1}').join());
+    await app.input.press("ControlOrMeta+v");
+    await app.see("Large payload: tap a line to edit");
+    await app.generate();
+    await app.see("final int a;");
+  },
+);
+
 scenario("oversized input is refused and the draft stays", async (app) => {
   await app.input.fill("{}");
   await app.paste("1".repeat(2e7));

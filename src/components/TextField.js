@@ -27,7 +27,14 @@ export const THEMED = {
 };
 
 /** A one-line input with its label inside and its error beneath. */
-export function TextField({ label, error, autoFocus, style, ...props }) {
+export function TextField({
+  label,
+  error,
+  autoFocus,
+  onBlur,
+  style,
+  ...props
+}) {
   const input = useRef(null);
   const [isFocused, setFocused] = useState(false);
 
@@ -58,7 +65,10 @@ export function TextField({ label, error, autoFocus, style, ...props }) {
           aria-label={label}
           maxFontSizeMultiplier={1.6}
           onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
           returnKeyType="done"
           style={styles.input}
           {...THEMED}
@@ -74,18 +84,24 @@ export function TextField({ label, error, autoFocus, style, ...props }) {
   );
 }
 
-/** A field that shows whatever is typed, and passes on only what `errorOf` accepts. */
+/**
+ * A field that shows whatever is typed, and passes it on if `errorOf` accepts
+ * it. If not, the value from before this edit stands, and not some part of it.
+ */
 export function CheckedField({ initialValue, errorOf, onAccept, ...props }) {
   const [value, setValue] = useState(initialValue);
+  const [settled, settle] = useState(initialValue);
+  const usable = (text) => (errorOf(text) ? settled : text);
   function change(text) {
     setValue(text);
-    if (!errorOf(text)) onAccept(text);
+    onAccept(usable(text));
   }
   return (
     <TextField
       value={value}
       error={errorOf(value)}
       onChangeText={change}
+      onBlur={() => settle(usable(value))}
       {...VERBATIM}
       {...props}
     />

@@ -5,7 +5,8 @@ import { draftOf } from "./editor.js";
 const SAVE_DELAY_MS = 500;
 
 /**
- * Saves the editor's draft shortly after each change from now on.
+ * From now on, saves the editor's draft at once when its text is replaced, and
+ * shortly after any other change, also while typing goes on.
  *
  * @returns {() => Promise<void>} Saves an unsaved change at once.
  */
@@ -15,6 +16,7 @@ export function keepDraftSaved({ editor, storage, toasts }) {
 
   async function flush() {
     clearTimeout(timer);
+    timer = undefined;
     const draft = draftOf(editor.getState());
     if (shallow(draft, saved)) return;
     saved = draft;
@@ -23,8 +25,8 @@ export function keepDraftSaved({ editor, storage, toasts }) {
 
   editor.subscribe((state, previous) => {
     if (shallow(draftOf(state), draftOf(previous))) return;
-    clearTimeout(timer);
-    timer = setTimeout(flush, SAVE_DELAY_MS);
+    if (state.replacements !== previous.replacements) flush();
+    else timer ??= setTimeout(flush, SAVE_DELAY_MS);
   });
   return flush;
 }

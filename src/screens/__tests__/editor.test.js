@@ -88,6 +88,14 @@ test("a large payload is corrected in an excerpt", async () => {
   expect(screen.getByText("Valid JSON")).toBeVisible();
 });
 
+test("typing past the size of a large payload keeps the input", async () => {
+  await renderApp();
+  const full = "1".repeat(32 * 1024);
+  await type("JSON input", full);
+  await type("JSON input", `${full}2`);
+  expect(input().props.value).toHaveLength(full.length + 1);
+});
+
 test("the spinner comes after 200 ms", async () => {
   const { stores } = await renderApp();
   act(() => stores.output.setState({ isGenerating: true }));

@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { createFakeServices } from "../../../test/fake-services.js";
 import { press, renderApp, type } from "../../../test/render-app.js";
@@ -46,7 +46,9 @@ test("options regenerate at once, and a bad package keeps the last good code", a
   ).toBeDisabled();
   await press("Final/readonly fields", "switch");
   await type("Kotlin package name", "com.shop");
-  await type("Kotlin package name", "com.shop.");
+  fireEvent(screen.getByLabelText("Kotlin package name"), "blur");
+  await type("Kotlin package name", "my");
+  await type("Kotlin package name", "my app");
   expect(screen.getByText(/^Use names joined by dots/)).toBeVisible();
   await press("Close");
   await press("Copy");

@@ -10,6 +10,7 @@ import { ScrollView, StyleSheet, TextInput, View } from "react-native";
 import { Gutter } from "./Gutter.js";
 import { useCursorBottom } from "./use-cursor-bottom.js";
 import { useFollowScroll } from "./use-follow-scroll.js";
+import { useLargePaste } from "./use-large-paste.js";
 import { useLineTops } from "./use-line-tops.js";
 import { useCodeMetrics } from "../../components/code/metrics.js";
 import { THEMED, VERBATIM } from "../../components/TextField.js";
@@ -92,17 +93,23 @@ export function JsonInput({
     onFocusChange(false);
   }
 
+  function insert(inserted) {
+    const start = Math.min(selection.current.start, text.length);
+    changeText(
+      text.slice(0, start) + inserted + text.slice(selection.current.end),
+    );
+    moveCursor(start + inserted.length);
+  }
+
   useImperativeHandle(ref, () => ({
+    insert,
     focusAt,
     blur: () => input.current.blur(),
-    insert(inserted) {
-      const start = Math.min(selection.current.start, text.length);
-      changeText(
-        text.slice(0, start) + inserted + text.slice(selection.current.end),
-      );
-      moveCursor(start + inserted.length);
-    },
   }));
+  useLargePaste(input, (pasted, range) => {
+    selection.current = range;
+    insert(pasted);
+  });
 
   const hasOpened = useRef(false);
   function open() {

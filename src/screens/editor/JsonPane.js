@@ -28,6 +28,7 @@ import { Toasts } from "../../components/Toasts.js";
 import { useStores } from "../../state/context.js";
 import { runInSlices } from "../../text/slices.js";
 
+const MAX_KEYSTROKE_LENGTH = 100;
 const ROOM_FOR_ICON = 220;
 const ROOM_FOR_INVITATION = 120;
 
@@ -46,10 +47,13 @@ export function JsonPane({ ref, isFocused, onFocusChange }) {
 
   // A place in the text holds only until the text is replaced.
   const [visit, setVisit] = useState(null);
-  const { excerpt = WHOLE, offset } =
-    visit?.replacements === replacements ? visit : {};
+  const {
+    excerpt = WHOLE,
+    offset,
+    isHeld,
+  } = visit?.replacements === replacements ? visit : {};
   const text = useMemo(() => readExcerpt(json, excerpt), [json, excerpt]);
-  const isEditable = useMemo(() => fitsInput(text), [text]);
+  const isEditable = useMemo(() => isHeld || fitsInput(text), [isHeld, text]);
 
   const openExcerpt = useCallback(
     async (at) => {
@@ -76,9 +80,16 @@ export function JsonPane({ ref, isFocused, onFocusChange }) {
     },
   }));
 
+  function edit(edited) {
+    // Typing past the input's limit must not take the input away; a large paste may.
+    const isKeystroke = edited.length - text.length <= MAX_KEYSTROKE_LENGTH;
+    setVisit({ excerpt, offset, replacements, isHeld: isKeystroke });
+    editor.type(writeExcerpt(json, excerpt, edited));
+  }
+
   const isExcerpt = excerpt !== WHOLE;
-  const columns =
-    (size.width - metrics.gutterWidth(1) - space.lg) / metrics.charWidth;
+  const widestGutter = metrics.gutterWidth(json.includes("\n") ? 99999 : 1);
+  const columns = (size.width - widestGutter - space.lg) / metrics.charWidth;
 
   return (
     <View
@@ -103,9 +114,7 @@ export function JsonPane({ ref, isFocused, onFocusChange }) {
           firstLine={excerpt.firstLine}
           faultLine={validation.line}
           initialCursor={isExcerpt ? offset - excerpt.before : undefined}
-          onChangeText={(edited) =>
-            editor.type(writeExcerpt(json, excerpt, edited))
-          }
+          onChangeText={edit}
           onFocusChange={onFocusChange}
         />
       ) : (

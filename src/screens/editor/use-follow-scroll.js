@@ -25,7 +25,9 @@ export function useFollowScroll({ cursor, bottom, rowHeight, pageHeight }) {
       const below = bottom - scrollY.current - height;
       if (below <= 0 && bottom - rowHeight >= scrollY.current) return;
       const isJustBelow = below > 0 && below < 2 * rowHeight;
-      const y = isJustBelow ? bottom - height : bottom - height / 2;
+      const y = isJustBelow
+        ? bottom - height
+        : bottom - Math.max(rowHeight, height / 3);
       ref.current.scrollTo({ y: Math.max(0, y), animated: false });
     }, SETTLE_MS);
     return () => clearTimeout(timer);

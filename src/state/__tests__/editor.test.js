@@ -191,6 +191,20 @@ describe("the draft", () => {
     });
   });
 
+  test("is saved while typing goes on, and at once after a paste", async () => {
+    for (let length = 1; length <= 20; length++) {
+      app.editor.type("1".repeat(length));
+      await wait(200);
+    }
+    app = await launch(app.keyValue);
+    expect(state().json.length).toBeGreaterThanOrEqual(18);
+
+    app.clipboard.text = "[2]";
+    await finish(app.transfer.paste());
+    app = await launch(app.keyValue);
+    expect(state().json).toBe("[2]");
+  });
+
   test("is not written by a launch", async () => {
     await finish(app.saveDraftNow());
     const { writes } = app.keyValue;
