@@ -1,6 +1,6 @@
 // Finds where a JSON string ends. Strings are most of a payload and Hermes
 // interprets, so the long runs are left to native code: `indexOf` finds the
-// closing quote, and one regex call vouches for thousands of characters ahead.
+// closing quote, and one regex call vouches for all text up to the next escape.
 
 import { endOfRun } from "./run.js";
 
@@ -8,7 +8,7 @@ import { endOfRun } from "./run.js";
 export const UNFINISHED = 0;
 
 // Line feeds are looked for separately, since pretty JSON has one on each line.
-const PLAIN_RUN = /[^\\\x00-\x09\x0b-\x1f]{0,32768}/y;
+const PLAIN_RUN = /[^\\\x00-\x09\x0b-\x1f]*/y;
 const CONTENT_RUN =
   /[^"\\\x00-\x1f]*(?:\\(?:["\\/bfnrt]|u[0-9a-fA-F]{4})[^"\\\x00-\x1f]*){0,1024}/y;
 
