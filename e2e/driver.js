@@ -12,7 +12,7 @@ const BUILD = fileURLToPath(new URL("../dev/dist", import.meta.url));
 // No server listens here: the build's files are handed straight to the browser.
 const ORIGIN = "http://localhost";
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 
 export async function startBrowser() {

@@ -6,7 +6,7 @@ import { isCollection, kindsOf, OBJECT, survivor } from "./shapes.js";
 import { uniteIfAlike } from "./union.js";
 import { BATCH } from "../text/slices.js";
 
-export const MAX_CLASSES = 500;
+const MAX_CLASSES = 500;
 
 /**
  * @param {import("./shapes.js").Shape} root

@@ -3,7 +3,7 @@
 
 import { createStore } from "zustand/vanilla";
 
-export const UNDO_MS = 5000;
+const UNDO_MS = 5000;
 const NOTICE_MS = 2500;
 const ERROR_MS = 5000;
 
