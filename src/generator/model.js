@@ -85,6 +85,11 @@ export function canBeAbsent(field) {
   return field.optional || field.type.nullable;
 }
 
+/** Whether any field of any class passes `test`. */
+export function someField(classes, test) {
+  return classes.some(({ fields }) => fields.some(test));
+}
+
 /** The type inside all of its lists and maps. */
 export function innermost(type) {
   return type.item ? innermost(type.item) : type;

@@ -14,6 +14,7 @@ import {
 } from "./grammar.js";
 import { TOO_DEEP } from "./limits.js";
 import { findLineStarts } from "../text/lines.js";
+import { hexCode } from "../text/unicode.js";
 
 const LOOK_AHEAD = 24;
 const INVISIBLE =
@@ -82,7 +83,7 @@ function inString(text, quote, fault) {
   }
   if (character < " ") {
     return {
-      message: `Control character in a string: write \\u${hex(character)}`,
+      message: `Control character in a string: write \\u${hexCode(character)}`,
       offset: fault,
     };
   }
@@ -98,7 +99,7 @@ function neverJson(ahead) {
     return "Curly quotes: use plain double quotes";
   if (ahead[0] === "\xa0") return "Non-breaking space: use a plain one";
   if (INVISIBLE.test(ahead)) {
-    return `Invisible space or character (U+${hex(ahead)}): delete it`;
+    return `Invisible space or character (U+${hexCode(ahead)}): delete it`;
   }
   if (/^(?:\.\.\.|…)/.test(ahead)) return "Ellipsis: part of the JSON is cut";
   return null;
@@ -152,8 +153,4 @@ function badValue(ahead) {
 
 function unexpected(ahead) {
   return `Unexpected ${String.fromCodePoint(ahead.codePointAt(0))}`;
-}
-
-function hex(text) {
-  return text.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0");
 }

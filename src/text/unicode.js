@@ -1,4 +1,4 @@
-// Measuring and cutting JavaScript's UTF-16 strings.
+// Measuring, cutting and spelling out JavaScript's UTF-16 strings.
 
 /** Whether `text` takes more than `limit` bytes as UTF-8. */
 export function exceedsBytes(text, limit) {
@@ -12,4 +12,9 @@ export function exceedsBytes(text, limit) {
 export function safeCut(text, offset) {
   if (offset >= text.length) return text.length;
   return text.codePointAt(offset - 1) > 0xffff ? offset - 1 : offset;
+}
+
+/** The first UTF-16 unit of `text` as four hex digits. */
+export function hexCode(text) {
+  return text.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0");
 }

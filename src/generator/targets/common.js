@@ -1,5 +1,6 @@
 // What the printers have in common.
 
+import { hexCode } from "../../text/unicode.js";
 import { innermost } from "../model.js";
 
 const SHORT_ESCAPES = { "\\": "\\\\", "\n": "\\n", "\r": "\\r", "\t": "\\t" };
@@ -28,8 +29,7 @@ export function createQuoter(quote, special = "") {
   function escape(match) {
     if (match.length === 2) return match;
     if (match === quote || match === special) return `\\${match}`;
-    const hex = match.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0");
-    return SHORT_ESCAPES[match] ?? `\\u${hex}`;
+    return SHORT_ESCAPES[match] ?? `\\u${hexCode(match)}`;
   }
 
   return (text) =>

@@ -18,7 +18,7 @@ import {
   RESERVED_WORDS,
   TYPE_NAMES,
 } from "./dart/words.js";
-import { innermost } from "../model.js";
+import { innermost, someField } from "../model.js";
 import { snakeName } from "../naming/identifiers.js";
 
 const WORDS = new Set([
@@ -58,9 +58,7 @@ export const freezed = {
   }),
   // json_serializable would write such a key as U+FFFD, and then not find it.
   refusal: ({ classes }) =>
-    classes.some(({ fields }) =>
-      fields.some(({ key }) => LONE_SURROGATE.test(key)),
-    )
+    someField(classes, ({ key }) => LONE_SURROGATE.test(key))
       ? "Freezed cannot read a key with half of a surrogate pair"
       : null,
   *print(model, unit, options) {
@@ -76,13 +74,11 @@ export const freezed = {
       yield `part '${file}.freezed.dart';`;
       yield `part '${file}.g.dart';`;
     }
-    let usesOrEmpty = false;
     for (const each of classes) {
       yield "";
       yield* printClass(each, classes, unit, options);
-      usesOrEmpty ||= each.fields.some((field) => readsOrEmpty(field, options));
     }
-    if (usesOrEmpty) {
+    if (someField(classes, (field) => readsOrEmpty(field, options))) {
       yield "";
       yield `dynamic ${OR_EMPTY}(Map<dynamic, dynamic> json, String key) =>`;
       yield `${unit}${unit}json[key] ?? <String, dynamic>{};`;

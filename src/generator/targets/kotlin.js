@@ -1,7 +1,7 @@
 // Kotlin data classes for Gson.
 
 import { createQuoter, listNote, mixedComment, wordSet } from "./common.js";
-import { canBeAbsent, innermost } from "../model.js";
+import { canBeAbsent, innermost, someField } from "../model.js";
 
 const quote = createQuoter('"', "$");
 
@@ -52,7 +52,7 @@ export const kotlin = {
   }),
   refusal({ classes }, options) {
     const isTooLong = ({ key }) => key.length > MAX_KEY_LENGTH;
-    if (classes.some(({ fields }) => fields.some(isTooLong))) {
+    if (someField(classes, isTooLong)) {
       return `Structure too large: a Kotlin key can have at most ${MAX_KEY_LENGTH} characters`;
     }
     if (
@@ -65,7 +65,6 @@ export const kotlin = {
   },
   *print(model, unit, options) {
     const { classes } = model;
-    const uses = (test) => classes.some(({ fields }) => fields.some(test));
     const segments = packageSegments(options.kotlinPackage);
 
     yield* listNote(model, readingOfList);
@@ -76,7 +75,7 @@ export const kotlin = {
     }
     if (classes[0].fields.length > 0) {
       yield "import com.google.gson.annotations.SerializedName";
-      if (uses(({ type }) => innermost(type).kind === "bigint")) {
+      if (someField(classes, ({ type }) => innermost(type).kind === "bigint")) {
         yield "import java.math.BigInteger";
       }
       yield "";
