@@ -127,6 +127,10 @@ export function createEditor({ toasts }) {
     setState(wasRefused ? { ...changes, validation: VALID } : changes);
   }
 
+  function withOptions(language, options) {
+    return { ...getState().optionsByLanguage, [language]: options };
+  }
+
   return {
     ...store,
     load,
@@ -149,20 +153,12 @@ export function createEditor({ toasts }) {
 
     /** Loads a history entry or a snippet. */
     open({ rootName, language, options }, json, message) {
-      const optionsByLanguage = {
-        ...getState().optionsByLanguage,
-        [language]: options,
-      };
+      const optionsByLanguage = withOptions(language, options);
       replace({ json, rootName, language, optionsByLanguage }, message);
     },
 
     setOptions(language, options) {
-      configure({
-        optionsByLanguage: {
-          ...getState().optionsByLanguage,
-          [language]: options,
-        },
-      });
+      configure({ optionsByLanguage: withOptions(language, options) });
     },
 
     /** @param {number} indent 0 minifies. */

@@ -6,7 +6,7 @@ export function createHistory({ storage, settings, editor, toasts }) {
   const collection = storage.history;
   const timeOf = (entry) => entry.createdAt;
   const list = createSavedList({ collection, timeOf, editor, toasts });
-  const change = (task) => toasts.watchSave(list.change(task));
+  const { change } = list;
 
   async function removeAll(entries) {
     for (const { id } of entries) await collection.remove(id);

@@ -24,21 +24,26 @@ export function createSavedList({ collection, timeOf, editor, toasts }) {
   const inTurn = createQueue();
   const sorted = () => collection.list().sort((a, b) => timeOf(b) - timeOf(a));
 
+  /** Runs `task` on the current records, then shows whatever it managed to store. */
+  const attempt = (task) =>
+    inTurn(async () => {
+      try {
+        return await task(sorted());
+      } finally {
+        store.setState({ records: sorted() });
+      }
+    });
+
   return {
     store: {
       ...store,
       show: (unreadable) => store.setState({ records: sorted(), unreadable }),
     },
 
-    /** Runs `task` on the current records, then shows whatever it managed to store. */
-    change: (task) =>
-      inTurn(async () => {
-        try {
-          return await task(sorted());
-        } finally {
-          store.setState({ records: sorted() });
-        }
-      }),
+    attempt,
+
+    /** An attempt whose failure the user is told of. Resolves to whether it was saved. */
+    change: (task) => toasts.watchSave(attempt(task)),
 
     /** @returns {Promise<boolean>} Whether the record is now in the editor. */
     async open(record, title) {

@@ -14,7 +14,7 @@ export function createSnippets({ storage, editor, toasts }) {
   const collection = storage.snippets;
   const timeOf = (snippet) => snippet.lastUsedAt ?? snippet.createdAt;
   const list = createSavedList({ collection, timeOf, editor, toasts });
-  const change = (task) => toasts.watchSave(list.change(task));
+  const { change } = list;
 
   function add(name, { rootName, language, options }, json) {
     const now = Date.now();
@@ -28,7 +28,7 @@ export function createSnippets({ storage, editor, toasts }) {
   /** @returns {Promise<string | null>} The error for the name's field, or null once it is stored. */
   function storeNamed(typed, ownId, write) {
     const name = typed.trim();
-    const attempt = list.change(async (snippets) => {
+    const attempt = list.attempt(async (snippets) => {
       const error = nameError(
         name,
         snippets.filter(({ id }) => id !== ownId),
