@@ -94,7 +94,7 @@ export function CheckedField({ initialValue, errorOf, onAccept, ...props }) {
   const usable = (text) => (errorOf(text) ? settled : text);
   function change(text) {
     setValue(text);
-    onAccept(usable(text));
+    if (usable(text) !== usable(value)) onAccept(usable(text));
   }
   return (
     <TextField

@@ -2,6 +2,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
 } from "react";
@@ -49,11 +50,10 @@ export function JsonInput({
     return () => clearTimeout(timer);
   }, [forcedSelection]);
 
-  const gutterWidth = metrics.gutterWidth(
-    firstLine + text.split("\n").length - 1,
-  );
+  const lines = useMemo(() => text.split("\n"), [text]);
+  const gutterWidth = metrics.gutterWidth(firstLine + lines.length - 1);
   const width = Math.floor(paneWidth - gutterWidth - space.md);
-  const { tops, probes } = useLineTops(text, width, metrics);
+  const { tops, probes } = useLineTops(lines, width, metrics);
   const pageHeight = tops.at(-1) + SPARE_ROWS * metrics.lineHeight;
   const textStyle = { ...metrics.textStyle, width };
   const { bottom, probe } = useCursorBottom(text, cursor?.end, tops, textStyle);

@@ -17,7 +17,7 @@ const RULER = [Array(RULER_ROWS).fill("0").join("\n")];
  * @returns {{ tops: number[], probes: import("react").ReactNode }} `tops` ends
  *   with the total height. `probes` must be rendered.
  */
-export function useLineTops(text, width, metrics) {
+export function useLineTops(lines, width, metrics) {
   const [rowHeight, setRowHeight] = useState(metrics.lineHeight);
   const [measured, setMeasured] = useState(null);
   const setting = `${width} ${metrics.lineHeight} ${rowHeight}`;
@@ -28,7 +28,7 @@ export function useLineTops(text, width, metrics) {
     const columns = Math.max(1, Math.floor(width / metrics.charWidth));
     const layout = { tops: [0], known: [], unknown: [] };
     let total = 0;
-    for (const line of text.split("\n")) {
+    for (const line of lines) {
       let rows = 1;
       if (width > 0 && columnsOf(line) >= columns) {
         rows = rowsByLine?.get(line);
@@ -40,7 +40,7 @@ export function useLineTops(text, width, metrics) {
       layout.tops.push(total * rowHeight);
     }
     return layout;
-  }, [text, width, metrics, setting, measured, rowHeight]);
+  }, [lines, width, metrics, setting, measured, rowHeight]);
 
   function record(heights) {
     const fresh = unknown.map((line, i) => [
